@@ -10,6 +10,7 @@ import {
 } from '@hoa/contract';
 import { sumBy } from 'es-toolkit';
 import { sql, type NotNull, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
@@ -77,7 +78,7 @@ export async function postBulkCharge(
   await postCharges(
     transaction,
     actor,
-    charges.map((charge) => ({ ...charge, bulkChargeId })),
+    await mapInSlices(charges, (charge) => ({ ...charge, bulkChargeId })),
   );
   await postCredits(
     transaction,

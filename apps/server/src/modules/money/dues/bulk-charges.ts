@@ -7,6 +7,7 @@ import {
   type BulkResult,
   type EndpointRequest,
 } from '@hoa/contract';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { addPreviewHash, assertPreviewCurrent } from '../../../previews';
@@ -52,7 +53,7 @@ export function createBulkCharge(
   return runBulkOperation(database, member, { ...input, id }, async (transaction, ownerships) => {
     const preview = await buildPreview(transaction, member.communityId, ownerships, input);
     assertPreviewCurrent(preview, input.previewHash);
-    const charges = ownerships.map(({ unitId, ownershipId }) => ({
+    const charges = await mapInSlices(ownerships, ({ unitId, ownershipId }) => ({
       id: randomUUID(),
       type,
       unitId,

@@ -1,6 +1,7 @@
 // The caller of each function in this file must hold the lock of every ownership that it posts to.
 
 import type { BillingPeriod, CalendarDate, ChargeType, MethodDetails, ReversalType } from '@hoa/contract';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Actor } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { getNextNumber } from '../../people/communities';
@@ -45,7 +46,7 @@ export async function postCharges(
   charges: NewCharge[],
 ): Promise<void> {
   await assertCategoriesExist(transaction, actor.communityId, charges);
-  const rows = charges.map((charge) => {
+  const rows = await mapInSlices(charges, (charge) => {
     const nonZeroFee = charge.lateFee?.amountCents === 0 ? undefined : charge.lateFee;
     return {
       ...buildEntryRow(actor, charge),

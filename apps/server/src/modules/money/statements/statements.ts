@@ -11,7 +11,7 @@ import {
   type StatementRequest,
 } from '@hoa/contract';
 import { partition, sumBy } from 'es-toolkit';
-import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { mapInSlices } from '../../../concurrency/slices';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
@@ -168,22 +168,27 @@ const firstUnpaidMonth = sql<CalendarDate>`(
 )`;
 
 /** Leaves out an ownership that is on hold, since a mailed statement asks for payment. */
-export async function listOwingOwnershipIds(
+export async function buildOwingCondition(
   database: Database,
   member: Member,
   { isPaperOnly }: OwingFilter,
-): Promise<string[]> {
-  const balances = await selectOwnershipBalances(database, member)
-    .where(({ not }) => not(selectIsOnHold('ledgerEntries.ownershipId')))
-    .execute();
-  const owingIds = balances
-    .filter(({ balanceCents }) => balanceCents > 0)
-    .map(({ ownershipId }) => ownershipId);
+): Promise<RawBuilder<SqlBool>> {
+  const balances = selectOwnershipBalances(database, member).where(({ not }) =>
+    not(selectIsOnHold('ledgerEntries.ownershipId')),
+  );
+  const owingQuery = database
+    .selectFrom(balances.as('balances'))
+    .select('ownershipId')
+    .where('balanceCents', '>', 0);
   if (!isPaperOnly) {
-    return owingIds;
+    return sql`ownerships.id = any(array${owingQuery})`;
   }
+  const owingIds = (await owingQuery.execute()).map(({ ownershipId }) => ownershipId);
   const addressees = await listPaperAddressees(database, member.communityId, 'bill', owingIds);
-  return addressees.map(({ ownershipId }) => ownershipId);
+  return isAnyOf(
+    'ownerships.id',
+    addressees.map(({ ownershipId }) => ownershipId),
+  );
 }
 
 /** Returns the ids of the ownerships that owe, in the order of their units, in batches of similar printing time. */
@@ -199,7 +204,7 @@ export async function listOwingBatches(
     .selectFrom('ownerships')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
     .select(['ownerships.id', entryCount.as('entryCount')])
-    .where(isAnyOf('ownerships.id', await listOwingOwnershipIds(database, member, filter)))
+    .where(await buildOwingCondition(database, member, filter))
     .orderBy('label')
     .orderBy('closedOn', 'desc')
     .execute();
