@@ -4,7 +4,7 @@ import { getAgingReport } from './aging-report';
 import { getPaymentReport } from './payment-report';
 import { createAgingCsv, createPaymentCsv } from './report-files';
 import { createOwingStatementsPdf, createStatementPdf } from './statement-files';
-import { getStatement, listOwingOwnershipIds } from './statements';
+import { getStatement, listOwingPaperIds } from './statements';
 
 export const statementRoutes: Route[] = [
   defineRoute(endpoints.getStatement, ({ database }, { member, params, input }) =>
@@ -14,7 +14,7 @@ export const statementRoutes: Route[] = [
     createStatementPdf(context, member, params.unitId, input),
   ),
   defineRoute(endpoints.countPaperStatements, async ({ database }, { member }) => ({
-    statementCount: (await listOwingOwnershipIds(database, member, { isPaperOnly: true })).length,
+    statementCount: (await listOwingPaperIds(database, member)).length,
   })),
   defineRoute(endpoints.downloadOwingStatements, (context, { member, input }) =>
     createOwingStatementsPdf(context, member, input),

@@ -168,27 +168,20 @@ const firstUnpaidMonth = sql<CalendarDate>`(
 )`;
 
 /** Leaves out an ownership that is on hold, since a mailed statement asks for payment. */
-export async function buildOwingCondition(
-  database: Database,
-  member: Member,
-  { isPaperOnly }: OwingFilter,
-): Promise<RawBuilder<SqlBool>> {
+function selectOwingIds(database: Database, member: Member): RawBuilder<string[]> {
   const balances = selectOwnershipBalances(database, member).where(({ not }) =>
     not(selectIsOnHold('ledgerEntries.ownershipId')),
   );
-  const owingQuery = database
-    .selectFrom(balances.as('balances'))
-    .select('ownershipId')
-    .where('balanceCents', '>', 0);
-  if (!isPaperOnly) {
-    return sql`ownerships.id = any(array${owingQuery})`;
-  }
-  const owingIds = (await owingQuery.execute()).map(({ ownershipId }) => ownershipId);
+  return sql`array(select ownership_id from ${balances} as balances where balance_cents > 0)`;
+}
+
+/** Returns the ids of the ownerships that owe and get their bills on paper. */
+export async function listOwingPaperIds(database: Database, member: Member): Promise<string[]> {
+  const { owingIds } = await database
+    .selectNoFrom(selectOwingIds(database, member).as('owingIds'))
+    .executeTakeFirstOrThrow();
   const addressees = await listPaperAddressees(database, member.communityId, 'bill', owingIds);
-  return isAnyOf(
-    'ownerships.id',
-    addressees.map(({ ownershipId }) => ownershipId),
-  );
+  return addressees.map(({ ownershipId }) => ownershipId);
 }
 
 /** Returns the ids of the ownerships that owe, in the order of their units, in batches of similar printing time. */
@@ -200,11 +193,14 @@ export async function listOwingBatches(
   const entryCount = sql<number>`(
     select count(*) from ledger_entries where ownership_id = ownerships.id and posted_on >= ${firstUnpaidMonth}
   )`;
+  const owingIds = filter.isPaperOnly
+    ? await listOwingPaperIds(database, member)
+    : selectOwingIds(database, member);
   const ownerships = await database
     .selectFrom('ownerships')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
     .select(['ownerships.id', entryCount.as('entryCount')])
-    .where(await buildOwingCondition(database, member, filter))
+    .where(sql<SqlBool>`ownerships.id = any(${owingIds})`)
     .orderBy('label')
     .orderBy('closedOn', 'desc')
     .execute();
