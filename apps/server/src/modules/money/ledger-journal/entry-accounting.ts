@@ -17,6 +17,7 @@ export async function findEntryAccounting(
     .where((builder) => builder.and({ ...record, isActive: true }))
     .where('ownershipId', 'is', null)
     .where('role', 'is distinct from', 'fund_balance')
+    .where('role', 'is distinct from', 'transfers')
     .executeTakeFirst();
   if (line === undefined) {
     return undefined;
