@@ -93,4 +93,6 @@ module.exports = {
   maxWorkers: '100%',
   // A worker keeps about 100 MB for each file that it has run, and would reach Node's heap limit.
   workerIdleMemoryLimit: '1500MB',
+  // On a busy machine, a worker with such a heap can take longer to exit than the default half second.
+  workerGracefulExitTimeout: 10_000,
 };
