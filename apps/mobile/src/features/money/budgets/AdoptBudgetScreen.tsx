@@ -11,7 +11,6 @@ import {
   type Budget,
   type DuesProposal,
 } from '@hoa/contract';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -29,7 +28,6 @@ import { useMembership } from '../../../session/contexts';
 import {
   Banner,
   ChoiceField,
-  EmptyState,
   Footnote,
   RadioListField,
   Section,
@@ -151,14 +149,6 @@ function AdoptionReview({
         }
         subtitle={`Owners will see the ${getBudgetTitle(budget.fiscalYear)} in the app.`}
       />
-      {state.status === 'unavailable' && (
-        <EmptyState
-          icon={CloudOff}
-          tone="warning"
-          title="Offline"
-          message="The figures will be back once you're online."
-        />
-      )}
       <PreviewGate state={state} skeleton={<SkeletonRows rowCount={4} />}>
         {({ dues, totals }) => (
           <>
